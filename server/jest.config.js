@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'server',
+  testEnvironment: 'node',
+  rootDir: '..',
+  testMatch: ['<rootDir>/server/**/*.test.ts'],
+};

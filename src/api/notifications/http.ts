@@ -1,0 +1,5 @@
+import type { Send } from '../transport';
+
+export type NotificationsApi = Record<string, never>;
+
+export const notificationsOverHttp = (_send: Send): NotificationsApi => ({});
