@@ -21,4 +21,22 @@ export class ApiError extends Error {
   static unreachable(): ApiError {
     return new ApiError(0, { code: 'unreachable' });
   }
+
+  /** `field` is a dotted path into the request, such as `changes.0.mutationId`. */
+  static invalid(field: string, message?: string): ApiError {
+    return new ApiError(400, { code: 'invalid_request', field, message });
+  }
+
+  static unauthorized(): ApiError {
+    return new ApiError(401, { code: 'unauthorized' });
+  }
+
+  static forbidden(): ApiError {
+    return new ApiError(403, { code: 'forbidden' });
+  }
+
+  /** Also the answer for what belongs to someone else, so that its existence is not given away. */
+  static notFound(): ApiError {
+    return new ApiError(404, { code: 'not_found' });
+  }
 }

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import type { Routes } from './routes';
+
+export const healthRoutes: Routes = async (app, { db }) => {
+  app.get(
+    '/health',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Whether the server can reach its database',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async () => {
+      await db.selectFrom('installation').select('epoch').execute();
+      return { status: 'ok' } as const;
+    },
+  );
+};

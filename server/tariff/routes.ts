@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { tariff, type Tariff } from '../../src/api/tariff/shapes';
+import { tariffOn } from '../../src/services/pricing/tariff';
+import { malaysianDay } from '../../src/services/text/days';
+import type { Routes } from '../http/routes';
+
+export const tariffRoutes: Routes = async (app, { db }) => {
+  app.get(
+    '/tariffs',
+    {
+      schema: {
+        summary: 'Future tariffs and the one in force, newest first',
+        response: { 200: z.array(tariff) },
+      },
+    },
+    async () => {
+      const today = malaysianDay(Date.now());
+      const rows = await db
+        .selectFrom('tariffs')
+        .select('document')
+        .orderBy('effectiveFrom', 'desc')
+        .execute();
+      const published = rows.map(({ document }) => JSON.parse(document) as Tariff);
+      return [...published.filter(({ effectiveFrom }) => effectiveFrom > today), tariffOn(today, published)];
+    },
+  );
+};

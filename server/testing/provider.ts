@@ -1,0 +1,28 @@
+import { raiseNews } from '../events/news';
+import { BUNDLED_TARIFF } from '../../src/services/pricing/tariff';
+
+/** What the provider does outside the app, for the contract suite: once on a server, once in memory. */
+
+export const onServer = ({ db }) => ({
+  async publishRate(rate) {
+    await db
+      .insertInto('rates')
+      .values({ ...rate, sample: 0 })
+      .execute();
+    await raiseNews(db, 'everyone');
+  },
+  async publishTariff(effectiveFrom) {
+    const document = JSON.stringify({ ...BUNDLED_TARIFF, effectiveFrom });
+    await db.insertInto('tariffs').values({ effectiveFrom, document }).execute();
+  },
+});
+
+export const inMemory = (backend) => ({
+  async publishRate(rate) {
+    backend.state.rates.push({ ...rate, sample: false });
+    backend.raiseNews();
+  },
+  async publishTariff(effectiveFrom) {
+    backend.state.tariffs.push({ ...BUNDLED_TARIFF, effectiveFrom });
+  },
+});

@@ -1,0 +1,1 @@
+export function companiesContract(_start) {}
