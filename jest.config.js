@@ -1,20 +1,27 @@
 const esModules =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|immer|@reduxjs|react-redux|nanoid|toastify-react-native';
-const transformIgnorePatterns = [`/node_modules/(?!(${esModules}))`];
+
+const shared = {
+  roots: ['<rootDir>/src'],
+  transformIgnorePatterns: [`/node_modules/(?!(${esModules}))`],
+};
 
 module.exports = {
+  // A component's first test also pays for compiling React Native.
+  testTimeout: 60_000,
   projects: [
     {
+      ...shared,
       displayName: 'unit',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/**/*.test.ts'],
-      transformIgnorePatterns,
+      testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
     },
     ...['ios', 'android'].map((platform) => ({
+      ...shared,
       displayName: platform,
       preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      transformIgnorePatterns,
+      testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/scripts/testing/nativeModules.js'],
     })),
     '<rootDir>/server',
   ],
