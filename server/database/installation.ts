@@ -6,12 +6,10 @@ export interface InstallationTables {
   /** One row, which every server on the database shares. */
   installation: {
     tokenSecret: string;
-    /** Changed by a restore from backup. Sync cursors carry it. */
+    /** 0 until a restore from backup raises it. Sync cursors carry it. Text, as it outgrows an integer column. */
     epoch: string;
   };
 }
-
-export const newEpoch = () => randomBytes(8).toString('hex');
 
 export const createInstallationTable: Migrate = async (db) => {
   await db.schema
@@ -19,5 +17,5 @@ export const createInstallationTable: Migrate = async (db) => {
     .addColumn('tokenSecret', 'text', required)
     .addColumn('epoch', 'text', required)
     .execute();
-  await sql`insert into installation values (${randomBytes(32).toString('hex')}, ${newEpoch()})`.execute(db);
+  await sql`insert into installation values (${randomBytes(32).toString('hex')}, '0')`.execute(db);
 };

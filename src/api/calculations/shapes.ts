@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { inputs, quote } from '../quote/shapes';
 import { amount, day, id, instant, text } from '../shapes';
-import { CURRENCIES, MARKETS, REGIONS } from '../vocabulary';
+import { CURRENCIES, CURRENCY_OF, MARKETS, RATE_UNIT, REGIONS } from '../vocabulary';
+
+/** Names one version of one calculation, so that sending it again changes nothing. */
+const mutationId = z.string().regex(/^[ -~]{1,128}$/);
 
 /** A saved calculation. The server stores it as it was priced and never recomputes it. */
 export const calculation = z.object({
@@ -11,6 +14,8 @@ export const calculation = z.object({
   companyId: id,
   /** Raised by the server at every write; 0 until the first. */
   revision: z.int().min(0),
+  /** The change that made this version. Every stored copy has it. */
+  mutationId: mutationId.optional(),
 
   market: z.enum(MARKETS),
   make: text(LIMITS.nameLength),
@@ -47,8 +52,59 @@ export const calculation = z.object({
   syncState: z.enum(['pending', 'synced', 'conflict']),
   /** On a conflict entry, the id of the calculation that it lost to. */
   conflictOf: id.optional(),
+  /** On a conflict entry, set when the change that lost was a delete. */
+  lostDelete: z.boolean().optional(),
 });
 export type Calculation = z.infer<typeof calculation>;
+
+const { shape } = calculation;
+const isPositive = (value: string) => /[1-9]/.test(value);
+
+/** What the server takes from a sender. The rest of a calculation is its own to set. */
+const sentCalculation = calculation
+  .omit({ userId: true, companyId: true, revision: true, mutationId: true, syncState: true })
+  .extend({
+    price: amount.refine(isPositive),
+    rateUsed: amount.refine(isPositive),
+    // Tomorrow's year, since Malaysia's new year comes before UTC's.
+    year: shape.year.refine((year) => year <= new Date(Date.now() + 86_400_000).getUTCFullYear()),
+    roadTaxRegion: shape.roadTaxRegion.default(null),
+    roadTax: shape.roadTax.default(null),
+    otrInsurance: shape.otrInsurance.default(null),
+    serviceCharge: shape.serviceCharge.default(null),
+    otrTotal: shape.otrTotal.default(null),
+    deletedAt: shape.deletedAt.default(null),
+  })
+  .refine(({ market, currency }) => currency === CURRENCY_OF[market], { path: ['currency'] })
+  .refine(({ currency, rateUnit }) => rateUnit === RATE_UNIT[currency], { path: ['rateUnit'] })
+  .refine(({ otrEnabled, roadTaxRegion }) => !otrEnabled || roadTaxRegion, { path: ['roadTaxRegion'] });
+
+export const sentChange = z.object({
+  mutationId,
+  baseRevision: z.int().min(0).nullable().default(null),
+  record: sentCalculation,
+});
+export type SentChange = z.infer<typeof sentChange>;
+
+/** Each change is checked later and by itself, so that a bad one holds up no other. */
+export const syncEnvelope = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}\.\d{1,9}$/, 'must be a cursor from an earlier answer')
+    .nullable()
+    .default(null),
+  changes: z
+    .array(
+      z.object({
+        mutationId,
+        baseRevision: z.unknown().optional().describe('The revision that was edited; null for a new record'),
+        record: z.unknown().optional().describe('A calculation, as in the answer'),
+      }),
+    )
+    .max(LIMITS.syncBatch)
+    .default([]),
+});
+export type SyncEnvelope = z.infer<typeof syncEnvelope>;
 
 export interface Change {
   mutationId: string;
@@ -61,16 +117,24 @@ export interface SyncRequest {
   changes: Change[];
 }
 
-export type ChangeResult =
-  | { mutationId: string; status: 'stored' | 'conflict'; record: Calculation }
-  | { mutationId: string; status: 'refused'; record: null; reason: { code: string; field?: string } };
+const changeResult = z.union([
+  z.object({ mutationId, status: z.enum(['stored', 'conflict']), record: calculation }),
+  z.object({
+    mutationId,
+    status: z.literal('refused'),
+    record: z.null(),
+    reason: z.object({ code: z.string(), field: z.string().optional() }),
+  }),
+]);
+export type ChangeResult = z.infer<typeof changeResult>;
 
-export interface SyncAnswer {
-  results: ChangeResult[];
+export const syncAnswer = z.object({
+  results: z.array(changeResult),
   /** What has changed since `cursor`, deletes and conflict entries included. */
-  records: Calculation[];
-  cursor: string;
-  hasMore: boolean;
+  records: z.array(calculation),
+  cursor: z.string(),
+  hasMore: z.boolean(),
   /** The cursor predates a restore from backup: `records` starts over, and the device must send again what the server lacks. */
-  restored: boolean;
-}
+  restored: z.boolean(),
+});
+export type SyncAnswer = z.infer<typeof syncAnswer>;
