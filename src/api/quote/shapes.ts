@@ -102,6 +102,8 @@ const basis = z
     /** The day from which the customs rate applies. A manual rate has none. */
     rateDate: day,
     netPrice: amount,
+    /** Whether a fee band covers the net price. */
+    inBand: z.boolean(),
     freight: amount,
     insurance: amount,
     dutyRatePct: amount,
