@@ -21,8 +21,8 @@ const NO_REACT = {
   message: 'Pricing and text are pure: the server and the command line use them too.',
 };
 const SERVER_MAY_USE = {
-  regex: '/src/(?!api/|services/(pricing|text)/)',
-  message: 'The server uses only src/api, src/services/pricing and src/services/text.',
+  regex: '/src/(?!api/|services/(pricing/|text/|i18n/(translator|describe)$))',
+  message: 'The server uses only src/api, pricing, text, and the translator that words their results.',
 };
 
 /** A later entry replaces an earlier one for the same file, so each lists all that its files may not import. */
@@ -84,7 +84,7 @@ module.exports = defineConfig(
   forbid(['src/services/**'], [...APP, ABOVE_SERVICES]),
   forbid(['src/services/{pricing,text}/**'], [...APP, ABOVE_SERVICES, NO_REACT]),
   forbid(['src/api/**'], [...APP, ABOVE_API]),
-  forbid(['src/api/**/{shapes,memory*}.ts', 'src/api/memory/**'], [NO_SERVER, ABOVE_API]),
+  forbid(['src/api/**/{shapes,memory*}.ts', 'src/api/memory*/**'], [NO_SERVER, ABOVE_API]),
   forbid(['server/**'], [SERVER_MAY_USE]),
   { files: ['src/**/*.tsx'], ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED] } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
