@@ -13,6 +13,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'unit',
+      roots: ['<rootDir>/src', '<rootDir>/bench', '<rootDir>/scripts'],
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
     },

@@ -38,11 +38,11 @@ async function takeScreenshots(stepsFile: string | undefined, options: Options):
     : ({ shot }) => shot('calculate');
   await buildCli();
   await buildWeb();
-  const browser = await chromium.launch(LAUNCH);
+  await using browser = await chromium.launch(LAUNCH);
 
   for (const language of options.language) {
-    const server = await DemoServer.launch();
-    const page = await browser.newPage({ ...PHONE, baseURL: server.url, deviceScaleFactor: 2 });
+    await using server = await DemoServer.launch();
+    await using page = await browser.newPage({ ...PHONE, baseURL: server.url, deviceScaleFactor: 2 });
     page.on('pageerror', console.error);
     const shot = async (name: string) => {
       for (const width of options.width) {
@@ -57,16 +57,10 @@ async function takeScreenshots(stepsFile: string | undefined, options: Options):
         }
       }
     };
-    try {
-      await signIn(page, options.as);
-      if (language !== 'en') await chooseLanguage(page, LANGUAGE_NAMES[language]);
-      await steps({ page, server, language, shot });
-    } finally {
-      await page.close();
-      await server.dispose();
-    }
+    await signIn(page, options.as);
+    if (language !== 'en') await chooseLanguage(page, LANGUAGE_NAMES[language]);
+    await steps({ page, server, language, shot });
   }
-  await browser.close();
 }
 
 void new Command('npm run screenshot --')

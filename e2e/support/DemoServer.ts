@@ -55,7 +55,7 @@ export class DemoServer {
     if (this.process?.kill(signal)) await once(this.process, 'exit');
   }
 
-  async dispose(): Promise<void> {
+  async [Symbol.asyncDispose](): Promise<void> {
     await this.stop('SIGKILL');
     rmSync(this.dataDir, { recursive: true, force: true });
   }

@@ -8,5 +8,5 @@ export default async function globalSetup() {
   const seeder = await DemoServer.launch();
   await seeder.stop();
   process.env.E2E_SEED = seeder.dataDir;
-  return () => seeder.dispose();
+  return () => seeder[Symbol.asyncDispose]();
 }

@@ -28,7 +28,7 @@ export const test = base.extend<Fixtures>({
   server: async ({ serverSettings }, use, testInfo) => {
     const server = await DemoServer.launch({ seed: process.env.E2E_SEED, settings: serverSettings });
     await use(server);
-    await server.dispose();
+    await server[Symbol.asyncDispose]();
     if (testInfo.status !== testInfo.expectedStatus) await testInfo.attach('server', { body: server.output });
   },
 
