@@ -13,12 +13,11 @@ const PHOTO_LIBRARY_REASON = {
   'zh-Hans': '为您的报价单选择标志、签名、水印和横幅。',
 };
 
+const PLEX = './node_modules/@expo-google-fonts/ibm-plex-sans';
 /** iOS finds a font by the name inside its file, which is the same as the key. */
 const FONTS = {
-  'IBMPlexSans-Regular':
-    require.resolve('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),
-  'IBMPlexSans-SemiBold':
-    require.resolve('@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf'),
+  'IBMPlexSans-Regular': `${PLEX}/400Regular/IBMPlexSans_400Regular.ttf`,
+  'IBMPlexSans-SemiBold': `${PLEX}/600SemiBold/IBMPlexSans_600SemiBold.ttf`,
 };
 
 /** Android stops at 6 MB by default. 10,000 calculations of 5 kB need 50; the rest is room for SQLite and more users. */

@@ -13,7 +13,8 @@ module.exports = {
     {
       ...shared,
       displayName: 'unit',
-      roots: ['<rootDir>/src', '<rootDir>/bench', '<rootDir>/scripts'],
+      roots: ['<rootDir>'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
     },
