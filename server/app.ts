@@ -56,12 +56,14 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
     trustProxy: options.trustProxy,
     logger: { level: options.logLevel, stream: process.stderr, serializers: { err: withoutData } },
     frameworkErrors: answerError,
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(async () => Promise.reject(ApiError.notFound()));
   allowEmptyJson(app);
+  hangUpWhenClosing(app);
 
   await addSecurityHeaders(app);
   await publishOpenApi(app);
@@ -76,6 +78,17 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
 /** A database error also carries the values of its row, such as a password hash. */
 function withoutData({ name, code, message, stack = '' }: FastifyError) {
   return { type: name, code, message, stack };
+}
+
+/** A connection kept alive after its last answer would hold up a shutdown. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  let closing = false;
+  app.addHook('preClose', async () => {
+    closing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (closing) reply.header('connection', 'close');
+  });
 }
 
 /** Many clients label every request JSON, with a body or without. */

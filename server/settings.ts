@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { z } from 'zod';
 import { LIMITS } from '../src/api/limits';
 
-const { min, max } = LIMITS.passwordLength;
+const { max } = LIMITS.passwordLength;
 
 const isProxy = (entry: string) =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(entry) || isIP(entry.replace(/\/\d{1,3}$/, '')) > 0;
@@ -12,7 +12,7 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  DEMO_PASSWORD: z.string().min(min, `must have at least ${min} characters`).max(max).optional(),
+  DEMO_PASSWORD: z.string().max(max, `must have at most ${max} characters`).optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('warn'),

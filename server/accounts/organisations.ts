@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addStarterBands } from '../bands/bands';
 import { addFirstProfile } from '../companies/firstProfile';
-import type { Transaction } from '../database/tables';
+import type { Database, Transaction } from '../database/tables';
 
 /** Adds an organisation with one branding profile and the starter bands, and gives its id. */
 export async function addOrganisation(trx: Transaction, name: string): Promise<string> {
@@ -10,4 +10,9 @@ export async function addOrganisation(trx: Transaction, name: string): Promise<s
   await addFirstProfile(trx, id, name);
   await addStarterBands(trx, id);
   return id;
+}
+
+/** Whether the database is in use: every account, and all that it saves, belongs to an organisation. */
+export async function hasOrganisations(db: Database): Promise<boolean> {
+  return Boolean(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst());
 }

@@ -2,20 +2,26 @@
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
 import { addAnnounceCommand } from './announce';
+import { addBackupCommands } from './backup';
 import { addLotsCommand } from './lots';
+import { addOrgCommand } from './org';
 import { addQuoteCommand } from './quote';
 import { addRatesCommand } from './rates';
 import { addServeCommand } from './serve';
 import { addTariffCommand } from './tariff';
+import { addUserCommand } from './user';
 
 // Every command's file is loaded at every start, so each imports what is heavy inside its action.
 const COMMANDS = [
   addQuoteCommand,
   addServeCommand,
+  addOrgCommand,
+  addUserCommand,
   addRatesCommand,
   addTariffCommand,
   addLotsCommand,
   addAnnounceCommand,
+  addBackupCommands,
 ];
 
 const program = new Command('import-duty').description(description).version(version);

@@ -48,7 +48,10 @@ async function serve(context: Context, { port, host, demo, data }: ServeOptions)
   console.log([`Import Duty is running at ${address}`, ...notes].join('\n'));
 
   await stopped;
-  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  setTimeout(() => {
+    app.log.warn('unfinished requests were cut off');
+    app.server.closeAllConnections();
+  }, SHUTDOWN_GRACE_MS).unref();
   await app.close();
 }
 

@@ -5,6 +5,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type TransactionSettings,
 } from 'kysely';
 import Sqlite from 'libsql';
 
@@ -13,8 +14,9 @@ const BUSY_TIMEOUT_MS = 10_000;
 
 /** A transaction that reads first could not wait for the write lock later, so each takes it at the start. */
 class WriteLockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
   }
 }
 

@@ -35,8 +35,10 @@ export async function createThrottle(app: FastifyInstance): Promise<Throttle> {
     const passed = await check();
     // Guesses sent all at once pass the first test together.
     await refuseIfSpent(reply);
-    if (!passed) await Promise.all(counters.map((counter) => counter(reply.request)));
-    return passed;
+    if (passed) return true;
+    reply.log.warn({ address: reply.request.ip }, 'wrong password');
+    await Promise.all(counters.map((counter) => counter(reply.request)));
+    return false;
   };
 }
 
