@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { applyChanges, type Applied } from '../../src/api/calculations/applyChanges';
-import { checkChange } from '../../src/api/calculations/checkChange';
 import { PAGE_SIZE, pageOf, positionOf } from '../../src/api/calculations/cursor';
-import type { Calculation, SyncAnswer, SyncEnvelope } from '../../src/api/calculations/shapes';
+import {
+  checkChange,
+  type Calculation,
+  type SyncAnswer,
+  type SyncEnvelope,
+} from '../../src/api/calculations/shapes';
 import type { Database, Transaction } from '../database/tables';
 import type { Caller } from '../http/guard';
 import { notify } from '../notifications/notify';
@@ -110,12 +114,10 @@ async function store(
         })),
       )
       .onConflict((conflict) =>
-        conflict
-          .columns(['userId', 'id'])
-          .doUpdateSet(({ ref }) => ({
-            sequence: ref('excluded.sequence'),
-            document: ref('excluded.document'),
-          })),
+        conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
+          sequence: ref('excluded.sequence'),
+          document: ref('excluded.document'),
+        })),
       )
       .execute();
   }

@@ -37,7 +37,7 @@ export async function migrate(db: Database): Promise<void> {
     provider: { getMigrations: async () => MIGRATIONS },
     migrationTableSchema: await currentSchema(db),
   }).migrateToLatest();
-  if (error) throw error;
+  if (error) throw error as Error;
 }
 
 /** Unless it is told the schema, Kysely takes a migration table in any other for ours. */

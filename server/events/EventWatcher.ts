@@ -32,7 +32,7 @@ export class EventWatcher {
     if (this.closed || differs(event, known)) return event;
     return new Promise((answer) => {
       this.listeners.add({ sessionId, known: event, until: Date.now() + EVENT_WAIT_MS, answer });
-      this.timer ??= setTimeout(() => this.tick(), POLL_MS);
+      this.timer ??= setTimeout(() => void this.tick(), POLL_MS);
     });
   }
 
@@ -51,7 +51,7 @@ export class EventWatcher {
       const event = events ? (events.get(listener.sessionId) ?? GONE) : listener.known;
       if (differs(event, listener.known) || Date.now() >= listener.until) this.release(listener, event);
     }
-    this.timer = this.listeners.size > 0 ? setTimeout(() => this.tick(), POLL_MS) : undefined;
+    this.timer = this.listeners.size > 0 ? setTimeout(() => void this.tick(), POLL_MS) : undefined;
   }
 
   private release(listener: Listener, event: SessionEvent): void {

@@ -10,11 +10,10 @@ const CODE_OF_STATUS: Record<number, string> = {
 };
 
 /** Answers every failure as `{code, …}`. The cause of a fault of ours goes to the log, never to the caller. */
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error, request);
-  if (refusal) return reply.code(refusal.status).send(refusal.body);
-  request.log.error({ err: error, req: request }, 'request failed');
-  return reply.code(500).send({ code: 'server_error' });
+  if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
+  reply.code(refusal?.status ?? 500).send(refusal?.body ?? { code: 'server_error' });
 }
 
 function asRefusal(error: FastifyError, request: FastifyRequest): ApiError | undefined {

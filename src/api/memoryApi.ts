@@ -49,7 +49,8 @@ export function createMemoryBackend({
       watchlists: watchlistsInMemory(context),
       notifications: notificationsInMemory(context),
     };
-    for (const [feature, calls] of Object.entries(api)) routeOver(network, connection, feature, calls);
+    for (const [feature, calls] of Object.entries(api))
+      routeOver(network, connection, feature, calls as Calls);
     return api;
   }
 

@@ -1,8 +1,7 @@
 import type { SystemMessage } from '../notifications/systemMessage';
 import type { Instant } from '../vocabulary';
-import type { Refusal } from './checkChange';
 import { conflictEntry, outcomeOf, type Outcome } from './conflict';
-import type { Calculation, ChangeResult, SentChange } from './shapes';
+import type { Calculation, ChangeResult, Refusal, SentChange } from './shapes';
 
 /** What became of a change, kept so that a repeat of it gets the same answer. */
 export interface Receipt {

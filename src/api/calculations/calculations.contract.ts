@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { atMinute, changeOf, pull, push, save, vellfire } from '../testing/calculation';
 
 const summary = ({ records }) =>
@@ -212,6 +213,53 @@ export function calculationsContract(start) {
     }
 
     for (const { api, user } of users) expect(summary(await pull(api))).toEqual([`${user.email} synced`]);
+  });
+
+  test('after any seeded mix of stale edits, deletes and repeats, a following copy agrees and no edit has vanished', async () => {
+    const { api } = await dealer();
+    const step = fc.record({
+      car: fc.nat(1),
+      base: fc.nat(9),
+      minute: fc.nat(9),
+      remove: fc.boolean(),
+      repeat: fc.nat(9),
+    });
+    const copy = new Map();
+    const sent = [];
+    const superseded = new Set();
+    let cursor = null;
+
+    for (const [run, steps] of fc
+      .sample(fc.array(step, { minLength: 8, maxLength: 12 }), { seed: 4, numRuns: 10 })
+      .entries()) {
+      for (const { car, base, minute, remove, repeat } of steps) {
+        const id = `car-${run}-${car}`;
+        const stored = copy.get(id);
+        const time = atMinute(minute);
+        const record = vellfire(id, {
+          model: `Edit ${sent.length}`,
+          updatedAt: time,
+          deletedAt: remove ? time : null,
+        });
+        const change = { ...changeOf(record), baseRevision: stored ? (base % stored.revision) + 1 : null };
+        if (stored?.revision === change.baseRevision) superseded.add(stored.model);
+        sent.push(change);
+
+        const answer = await api.calculations.sync({
+          cursor,
+          changes: [change, sent.at(-1 - (repeat % sent.length))],
+        });
+        for (const changed of answer.records) copy.set(changed.id, changed);
+        cursor = answer.cursor;
+      }
+    }
+
+    const { records } = await pull(api);
+    expect(copy).toEqual(new Map(records.map((record) => [record.id, record])));
+    const edits = sent.filter(({ record }) => !record.deletedAt && !superseded.has(record.model));
+    const visible = records.filter(({ deletedAt, lostDelete }) => !deletedAt && !lostDelete);
+    expect(visible.map(({ model }) => model).sort()).toEqual(edits.map(({ record }) => record.model).sort());
+    expect(visible.filter(({ conflictOf }) => conflictOf).length).toBeGreaterThan(5);
   });
 
   test.each(['7.1', '0.999'])('the cursor %s, from before a restore, starts over', async (cursor) => {

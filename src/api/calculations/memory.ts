@@ -1,10 +1,9 @@
 import { validated, type MemoryContext } from '../memory/backend';
 import { notifyInMemory } from '../notifications/memory';
 import { applyChanges, type Receipt } from './applyChanges';
-import { checkChange } from './checkChange';
 import { epochAfterRestore, pageOf, positionOf } from './cursor';
 import type { CalculationsApi } from './http';
-import { syncEnvelope, type Calculation } from './shapes';
+import { checkChange, syncEnvelope, type Calculation } from './shapes';
 
 export interface CalculationsState {
   /** In the order of their last writes. */

@@ -79,7 +79,7 @@ const sentCalculation = calculation
   .refine(({ currency, rateUnit }) => rateUnit === RATE_UNIT[currency], { path: ['rateUnit'] })
   .refine(({ otrEnabled, roadTaxRegion }) => !otrEnabled || roadTaxRegion, { path: ['roadTaxRegion'] });
 
-export const sentChange = z.object({
+const sentChange = z.object({
   mutationId,
   baseRevision: z.int().min(0).nullable().default(null),
   record: sentCalculation,
@@ -138,3 +138,20 @@ export const syncAnswer = z.object({
   restored: z.boolean(),
 });
 export type SyncAnswer = z.infer<typeof syncAnswer>;
+
+/** Several times the largest that the app can make. */
+const MAX_RECORD_CHARACTERS = 32_000;
+
+export type Refusal = Extract<ChangeResult, { status: 'refused' }>;
+
+export function checkChange(change: SyncEnvelope['changes'][number]): SentChange | Refusal {
+  const refusal = { mutationId: change.mutationId, status: 'refused', record: null } as const;
+  const { data, error } = sentChange.safeParse(change);
+  if (error) {
+    const field = error.issues[0]?.path.join('.').replace(/^record\./, '');
+    return { ...refusal, reason: { code: 'invalid_record', field } };
+  }
+  return JSON.stringify(data.record).length > MAX_RECORD_CHARACTERS
+    ? { ...refusal, reason: { code: 'too_large' } }
+    : data;
+}
