@@ -1,0 +1,42 @@
+import type { Catalogue } from '../catalogue';
+
+// prettier-ignore
+export const problems = {
+  'problem.required': ['This is needed', 'Ini diperlukan', '此项必填'],
+  'problem.not_a_number': ['This is not a number', 'Ini bukan nombor', '这不是数字'],
+  'problem.ambiguous_number': ['Ambiguous: is this {{one, grouped}} or {{other, grouped}}?', 'Kurang jelas: adakah ini {{one, grouped}} atau {{other, grouped}}?', '不明确：是 {{one, grouped}} 还是 {{other, grouped}}？'],
+  'problem.misplaced_separators': ['The separators are misplaced: digits go in groups of three', 'Pemisah tersalah letak: digit dikumpulkan tiga-tiga', '分隔符位置不对：应每三位一组'],
+  'problem.negative': ['This cannot be negative', 'Ini tidak boleh negatif', '不能是负数'],
+  'problem.must_be_positive': ['This must be more than 0', 'Ini mesti melebihi 0', '必须大于 0'],
+  'problem.must_be_whole': ['This must be a whole number', 'Ini mesti nombor bulat', '必须是整数'],
+  'problem.out_of_range': ['This must be between {{min}} and {{max}}', 'Ini mesti antara {{min}} dengan {{max}}', '必须介于 {{min}} 与 {{max}} 之间'],
+  'problem.too_large': ['This must be at most {{max, grouped}}', 'Ini tidak boleh melebihi {{max, grouped}}', '不能超过 {{max, grouped}}'],
+  'problem.too_long': ['Use at most {{max}} characters', 'Gunakan paling banyak {{max}} aksara', '最多 {{max}} 个字符'],
+  'problem.too_many': ['Use at most {{max}} items', 'Gunakan paling banyak {{max}} butiran', '最多 {{max}} 项'],
+  'problem.other_market': ['This is in {{currency, word}}, the currency of the {{market, word}} market', 'Ini dalam {{currency, word}}, mata wang pasaran {{market, word}}', '这是{{currency, word}}，属于{{market, word}}市场'],
+  'problem.wrong_currency': ['This must be in {{currency, word}}', 'Ini mesti dalam {{currency, word}}', '必须以{{currency, word}}计'],
+  'problem.badge_size': ['This is a badge size. Type the exact cc, such as 2493: it decides the excise band', 'Ini saiz pada lencana. Taip cc tepat, seperti 2493: ia menentukan kadar eksais', '这是标称排量。请输入准确的 cc（如 2493），它决定国产税税率'],
+  'problem.not_a_year': ['Type a year, such as 2022, 02/2022 or R4', 'Taip tahun, seperti 2022, 02/2022 atau R4', '请输入年份，如 2022、02/2022 或 R4'],
+  'problem.short_year': ['Two digits are ambiguous. Type all four, or an era year such as R4', 'Dua digit kurang jelas. Taip keempat-empatnya, atau tahun era seperti R4', '两位数不明确，请输入四位年份或年号（如 R4）'],
+  'problem.future_month': ['This month is still to come', 'Bulan ini belum tiba', '这个月份还没到'],
+  'problem.not_a_choice': ['This must be one of: {{options}}', 'Ini mesti salah satu daripada: {{options}}', '必须是以下之一：{{options}}'],
+  'problem.no_band': ['No fee band for this price', 'Tiada jalur fi untuk harga ini', '此价格没有对应的费用级距'],
+  'problem.no_bid_fits': ['No bid fits: even the lowest comes to more than this', 'Tiada bidaan yang muat: yang terendah pun melebihi jumlah ini', '没有合适的出价：最低出价也超过此总价'],
+  'problem.over_total': ['This is more than the OTR total', 'Ini melebihi jumlah OTR', '超过了上路价'],
+
+  'needs.inputs': ['Needs: {{names}}', 'Perlu: {{names}}', '需要：{{names}}'],
+  'needs.tariffRow': ['The tax tables have no row for this car', 'Jadual cukai tiada baris untuk kereta ini', '税率表中没有适用此车的一行'],
+
+  'warning.manual_rate': ['Manual rate, not the customs rate.', 'Kadar manual, bukan kadar kastam.', '手动汇率，并非海关汇率。'],
+  'warning.stale_rate': ['The customs rate is {{days}} days old.', 'Kadar kastam sudah {{days}} hari lamanya.', '海关汇率已是 {{days}} 天前的。'],
+  'warning.rate_unit': ['{{rate, rate}} does not look like a rate per {{unit}} {{currency}}.', '{{rate, rate}} tidak seperti kadar per {{unit}} {{currency}}.', '{{rate, rate}} 不像是每 {{unit}} {{currency}} 的汇率。'],
+  'warning.low_price': ['This price is very low for a car.', 'Harga ini terlalu rendah bagi sebuah kereta.', '这个车价异常低。'],
+  'warning.cc_from_catalogue': ['Priced as {{cc, grouped}} cc, this model’s engine, not {{typed, grouped}}.', 'Dikira sebagai {{cc, grouped}} cc, enjin model ini, bukan {{typed, grouped}}.', '已按此型号的实际排量 {{cc, grouped}} cc 计算，而非 {{typed, grouped}}。'],
+  'warning.cc_on_band_edge': ['{{typed, grouped}} cc may be rounded. The exact cc can change the excise.', '{{typed, grouped}} cc mungkin dibundarkan. Cc tepat boleh mengubah eksais.', '{{typed, grouped}} cc 可能是约数，准确排量会影响国产税。'],
+  'warning.body_assumed': ['Taxed as a saloon until a body is chosen.', 'Dicukai sebagai saloon sehingga jenis badan dipilih.', '未选车型，暂按轿车计税。'],
+  'warning.permit_age': ['Check its age: an AP needs {{min}} to {{max}} months on arrival.', 'Semak usianya: AP memerlukan {{min}} hingga {{max}} bulan semasa tiba.', '请核对车龄：AP 要求抵港时为 {{min}} 至 {{max}} 个月。'],
+  'warning.sample_bands': ['Sample fees, until an admin saves the fee bands.', 'Fi contoh, sehingga pentadbir menyimpan jalur fi.', '管理员保存费用级距前，使用的是示例费用。'],
+  'warning.local_taxes_not_added': ['Excise duty and sales tax were not added.', 'Duti eksais dan cukai jualan tidak ditambah.', '未计入国产税和销售税。'],
+  'warning.island_cap_exceeded': ['CIF is over {{maxCif, myr}}, so every tax is due in full.', 'CIF melebihi {{maxCif, myr}}, maka semua cukai dikenakan penuh.', '到岸价超过 {{maxCif, myr}}，须全额缴税。'],
+  'warning.no_other_costs': ['No other costs are allowed for, not even the AP fee.', 'Tiada kos lain diambil kira, termasuk fi AP.', '尚未计入任何其他费用，包括 AP 费。'],
+} satisfies Catalogue;

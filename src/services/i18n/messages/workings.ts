@@ -1,0 +1,58 @@
+import type { Catalogue } from '../catalogue';
+
+const same = (figures: string) => [figures, figures, figures] as const;
+
+const CONVERTED = '{{foreign, foreign}} × {{rate, rate}} ÷ {{unit}}';
+
+// prettier-ignore
+export const workings = {
+  'note.converted': same('{{foreign, foreign}}'),
+  'note.convertedLessVat': ['{{foreign, foreign}} less VAT', '{{foreign, foreign}} tanpa VAT', '{{foreign, foreign}}（已除 VAT）'],
+  'note.entered': ['entered', 'dimasukkan', '手动输入'],
+  'note.importDuty': same('{{pct}}%'),
+  'note.exciseByEngine': same('{{pct}}%'),
+  'note.exciseElectric': same('{{pct}}%'),
+  'note.salesTax': same('{{pct}}%'),
+  'note.percentOf': same('{{pct}}%'),
+  'note.marginPct': same('{{pct}}%'),
+  'note.downPayment': same('{{pct}}%'),
+  'note.islandExempt': ['exempt', 'dikecualikan', '豁免'],
+  'note.totalTax': ['{{sharePct}}% of customs value', '{{sharePct}}% nilai kastam', '占海关估价 {{sharePct}}%'],
+  'note.roadTax': same('{{region, word}} · {{category, word}}'),
+  'note.tariffEstimate': ['tariff estimate', 'anggaran tarif', '按费率表估算'],
+  'note.reducingBalance': ['{{months}} months at {{ratePct}}%', '{{months}} bulan pada {{ratePct}}%', '{{months}} 个月，年利率 {{ratePct}}%'],
+  'note.flatRate': ['{{months}} months at {{ratePct}}% flat ({{effectivePct}}% effective)', '{{months}} bulan pada {{ratePct}}% rata ({{effectivePct}}% efektif)', '{{months}} 个月，平息 {{ratePct}}%（实际 {{effectivePct}}%）'],
+
+  'working.converted': same(CONVERTED),
+  'working.convertedLessVat': [`{{price, foreign}} ÷ {{divisor}} takes VAT off; then ${CONVERTED}`, `{{price, foreign}} ÷ {{divisor}} menolak VAT; kemudian ${CONVERTED}`, `{{price, foreign}} ÷ {{divisor}} 除去 VAT，再算 ${CONVERTED}`],
+  'working.cif': [`Price, freight and insurance: ${CONVERTED}`, `Harga, tambang dan insurans: ${CONVERTED}`, `车价、运费与保险：${CONVERTED}`],
+  'working.assumedCif': ['Assumed to be CIF. Customs may use its own value for this model, which can be entered under More options.', 'Diandaikan sama dengan CIF. Kastam mungkin menggunakan nilainya sendiri bagi model ini, yang boleh dimasukkan di Pilihan lain.', '假设与到岸价相同。海关可能对此型号另有估价，可在“更多选项”中输入。'],
+  'working.entered': ['As entered.', 'Seperti yang dimasukkan.', '按输入的金额。'],
+  'working.none': ['None was entered.', 'Tiada yang dimasukkan.', '未输入。'],
+  'working.importDuty': ['Customs value {{customsValue, myr}} × {{pct}}%', 'Nilai kastam {{customsValue, myr}} × {{pct}}%', '海关估价 {{customsValue, myr}} × {{pct}}%'],
+  'working.landedCost': ['CIF {{cif, myr}} + import duty {{importDuty, myr}}', 'CIF {{cif, myr}} + duti import {{importDuty, myr}}', '到岸价 {{cif, myr}} + 进口税 {{importDuty, myr}}'],
+  'working.exciseByEngine': ['Customs value and import duty {{base, myr}} × {{pct}}%. {{body, word}}, {{cc, grouped}} cc: the row from {{fromCc, grouped}} cc.', 'Nilai kastam dan duti import {{base, myr}} × {{pct}}%. {{body, word}}, {{cc, grouped}} cc: baris mulai {{fromCc, grouped}} cc.', '海关估价加进口税 {{base, myr}} × {{pct}}%。{{body, word}}，{{cc, grouped}} cc：适用 {{fromCc, grouped}} cc 起的税率。'],
+  'working.exciseElectric': ['Customs value and import duty {{base, myr}} × {{pct}}%, the rate for electric cars.', 'Nilai kastam dan duti import {{base, myr}} × {{pct}}%, kadar bagi kereta elektrik.', '海关估价加进口税 {{base, myr}} × {{pct}}%（电动车税率）。'],
+  'working.salesTax': ['Customs value, import duty and excise {{base, myr}} × {{pct}}%', 'Nilai kastam, duti import dan eksais {{base, myr}} × {{pct}}%', '海关估价、进口税加国产税 {{base, myr}} × {{pct}}%'],
+  'working.notAdded': ['Not added.', 'Tidak ditambah.', '未计入。'],
+  'working.islandExempt': ['Exempt on a duty-free island, with CIF up to {{maxCif, myr}}.', 'Dikecualikan di pulau bebas cukai, bagi CIF hingga {{maxCif, myr}}.', '免税岛上到岸价不超过 {{maxCif, myr}} 可获豁免。'],
+  'working.totalTax': ['Import duty {{importDuty, myr}} + excise {{exciseDuty, myr}} + sales tax {{salesTax, myr}}', 'Duti import {{importDuty, myr}} + eksais {{exciseDuty, myr}} + cukai jualan {{salesTax, myr}}', '进口税 {{importDuty, myr}} + 国产税 {{exciseDuty, myr}} + 销售税 {{salesTax, myr}}'],
+  'working.dutyPaidCost': ['Landed cost {{landedCost, myr}} + excise {{exciseDuty, myr}} + sales tax {{salesTax, myr}}', 'Kos mendarat {{landedCost, myr}} + eksais {{exciseDuty, myr}} + cukai jualan {{salesTax, myr}}', '到岸总成本 {{landedCost, myr}} + 国产税 {{exciseDuty, myr}} + 销售税 {{salesTax, myr}}'],
+  'working.exchangeDifference': same('{{foreign, foreign}} × ({{paymentRate, rate}} − {{rate, rate}}) ÷ {{unit}}'),
+  'working.items': ['The sum of these items, which are not taxed.', 'Jumlah butiran ini, yang tidak dicukai.', '以下各项之和，不计税。'],
+  'working.marginPct': ['Costs {{costs, myr}} × {{pct}}%', 'Kos {{costs, myr}} × {{pct}}%', '成本 {{costs, myr}} × {{pct}}%'],
+  'working.sellingPrice': ['Costs {{costs, myr}} + margin {{margin, myr}}', 'Kos {{costs, myr}} + margin {{margin, myr}}', '成本 {{costs, myr}} + 利润 {{margin, myr}}'],
+  'working.roadTaxFlat': ['{{base, myr}} a year for {{cc, grouped}} cc', '{{base, myr}} setahun bagi {{cc, grouped}} cc', '{{cc, grouped}} cc 每年 {{base, myr}}'],
+  'working.roadTaxProgressive': same('{{base, myr}} + {{perCc, myr}} × ({{cc, grouped}} − {{aboveCc, grouped}} cc)'),
+  'working.roadTaxElectric': ['{{kw}} kW: {{firstBlock, myr}} for the first 10 kW above {{aboveKw}} kW + {{blocks}} × {{perFurther10Kw, myr}}', '{{kw}} kW: {{firstBlock, myr}} bagi 10 kW pertama melebihi {{aboveKw}} kW + {{blocks}} × {{perFurther10Kw, myr}}', '{{kw}} kW：超过 {{aboveKw}} kW 的首 10 kW {{firstBlock, myr}} + {{blocks}} × {{perFurther10Kw, myr}}'],
+  'working.regionalFactor': ['{{sum}}, all × {{factor}} in {{region, word}}', '{{sum}}, semuanya × {{factor}} di {{region, word}}', '{{sum}}，{{region, word}}按 {{factor}} 倍计'],
+  'working.basicPremium': ['{{first1000, myr}} for the first RM 1,000 at {{cc, grouped}} cc + {{steps, grouped}} × {{perFurther1000, myr}}', '{{first1000, myr}} bagi RM 1,000 pertama pada {{cc, grouped}} cc + {{steps, grouped}} × {{perFurther1000, myr}}', '{{cc, grouped}} cc 首 RM 1,000 保额 {{first1000, myr}} + {{steps, grouped}} × {{perFurther1000, myr}}'],
+  'working.percentOf': same('{{base, myr}} × {{pct}}%'),
+  'working.stampDuty': ['Fixed, on each policy.', 'Tetap, bagi setiap polisi.', '每份保单固定收取。'],
+  'working.tariffEstimate': ['Comprehensive cover for {{sumInsured, myr}}, by the motor tariff. Insurers set their own prices.', 'Perlindungan komprehensif bagi {{sumInsured, myr}}, mengikut tarif motor. Syarikat insurans menetapkan harga sendiri.', '按汽车保险费率表估算的全保，保额 {{sumInsured, myr}}。实际保费由保险公司自定。'],
+  'working.otrTotal': ['Selling price {{sellingPrice, myr}} + road tax {{roadTax, myr}} + insurance {{otrInsurance, myr}} + service charge {{serviceCharge, myr}} + fees {{otrFees, myr}}', 'Harga jualan {{sellingPrice, myr}} + cukai jalan {{roadTax, myr}} + insurans {{otrInsurance, myr}} + caj perkhidmatan {{serviceCharge, myr}} + fi {{otrFees, myr}}', '售价 {{sellingPrice, myr}} + 路税 {{roadTax, myr}} + 保险 {{otrInsurance, myr}} + 服务费 {{serviceCharge, myr}} + 杂费 {{otrFees, myr}}'],
+  'working.downPayment': same('{{total, myr}} × {{pct}}%'),
+  'working.loanAmount': same('{{otrTotal, myr}} − {{downPayment, myr}}'),
+  'working.reducingBalance': ['{{loan, myr}} over {{months}} months, at {{ratePct}}% a year on the reducing balance', '{{loan, myr}} selama {{months}} bulan, pada {{ratePct}}% setahun atas baki berkurangan', '{{loan, myr}} 分 {{months}} 个月，按余额以年利率 {{ratePct}}% 计息'],
+  'working.flatRate': ['({{loan, myr}} + interest {{interest, myr}}) ÷ {{months}}. Lenders may use flat rates until 31 March 2027.', '({{loan, myr}} + faedah {{interest, myr}}) ÷ {{months}}. Pemberi pinjaman boleh menggunakan kadar rata hingga 31 Mac 2027.', '（{{loan, myr}} + 利息 {{interest, myr}}）÷ {{months}}。贷款机构可采用平息至 2027年3月31日。'],
+} satisfies Catalogue;

@@ -1,0 +1,64 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/ms-my';
+import 'dayjs/locale/zh-cn';
+import { createInstance } from 'i18next';
+import { LANGUAGES, type Language } from '../../api/vocabulary';
+import { formatMoney, formatRate, groupDigits } from '../text/format';
+import type { AnyCurrency } from '../text/money';
+import { CATALOGUES, type MessageKey } from './messages';
+
+export type Operands = Record<string, string | number | undefined>;
+export type Translate = (key: MessageKey, operands?: Operands) => string;
+
+const DATES = {
+  en: { locale: 'en', day: 'D MMM YYYY' },
+  ms: { locale: 'ms-my', day: 'D MMM YYYY' },
+  zh: { locale: 'zh-cn', day: 'YYYY年M月D日' },
+} satisfies Record<Language, unknown>;
+
+const FORMATS: Record<string, (value: string, language: Language, operands: Operands) => string> = {
+  myr: (amount) => formatMoney(amount),
+  /** In the currency that the operand `currency` names. */
+  foreign: (amount, _, { currency }) => formatMoney(amount, currency as AnyCurrency),
+  rate: formatRate,
+  grouped: groupDigits,
+  /** A calendar day, or an instant's day on this device. */
+  day: (day, language) => dayjs(day).locale(DATES[language].locale).format(DATES[language].day),
+  moment: (instant, language) =>
+    dayjs(instant).locale(DATES[language].locale).format(`${DATES[language].day} HH:mm`),
+  /** One of the vocabulary's words, such as a region or a body. */
+  word: (word, language) => i18n.t(`word.${word}`, { lng: language }),
+};
+
+function messagesIn(column: number): Record<string, string | undefined> {
+  const messages: Record<string, string | undefined> = {};
+  for (const catalogue of CATALOGUES) {
+    for (const [key, wordings] of Object.entries<readonly string[]>(catalogue))
+      messages[key] = wordings[column];
+  }
+  return messages;
+}
+
+export const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: Object.fromEntries(
+    LANGUAGES.map((language, column) => [language, { translation: messagesIn(column) }]),
+  ),
+  keySeparator: false,
+  nsSeparator: false,
+  initAsync: false,
+  // React and the PDF painters treat what they are given as text.
+  interpolation: { escapeValue: false },
+});
+for (const [name, format] of Object.entries(FORMATS)) {
+  i18n.services.formatter?.add(name, (value, language, operands: Operands) =>
+    format(String(value), language as Language, operands),
+  );
+}
+
+/** Translates into one language, whatever the app is showing. */
+export const translator = (language: Language): Translate => i18n.getFixedT(language);
+
+export const currentLanguage = (): Language => i18n.language as Language;

@@ -1,0 +1,1 @@
+export const REFRESH_EVERY_MINUTES = 6 * 60;
