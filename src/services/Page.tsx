@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useT } from '../services/i18n/useT';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { COLUMN_WIDTH, layout, SPACE, themed } from './theme';
+
+interface Props {
+  title: string;
+  onBack?(): void;
+  /** For content that scrolls by itself, such as a list. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+/** A screen: a title over a heavy rule, and one column. */
+export function Page({ title, onBack, fixed, children }: Props) {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <View style={styles.page}>
+      <View style={[layout.row, styles.header]}>
+        {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+        <Text role="heading" size="title" strong style={layout.fill}>{title}</Text>
+      </View>
+      {fixed ? (
+        <View style={[layout.fill, styles.content]}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 56, marginHorizontal: SPACE.l, borderBottomWidth: 2, borderColor: colors.ink },
+  content: { padding: SPACE.l, gap: SPACE.m },
+}));

@@ -1,0 +1,1 @@
+export const EditScreen = (_props: { calculation: unknown }) => null;

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const companiesSlice = createSlice({ name: 'companies', initialState: {}, reducers: {} });

@@ -1,0 +1,5 @@
+import { useDispatch, useSelector } from 'react-redux';
+import type { Dispatch, State } from '../services/store';
+
+export const useAppDispatch = useDispatch.withTypes<Dispatch>();
+export const useAppSelector = useSelector.withTypes<State>();

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { describeError } from '../../services/i18n/describe';
+import { useT } from '../../services/i18n/useT';
+import { signIn } from '../../services/session/operations';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import { LanguageChoice } from '../settings/LanguageChoice';
+
+export function SignInScreen() {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.session.notice);
+  const [email, setEmail] = useState('');
+  const [password, setPassword] = useState('');
+  const [attempt, setAttempt] = useState<{ busy?: boolean; error?: unknown }>({});
+
+  const submit = () => {
+    if (attempt.busy) return;
+    setAttempt({ busy: true });
+    dispatch(signIn(email, password)).catch((error: unknown) => setAttempt({ error }));
+  };
+  return (
+    <Page title={t('common.appName')}>
+      <Text size="lead">{t('signIn.tagline')}</Text>
+      {notice && <Notice text={t(`signIn.${notice}`)} />}
+      <Field label={t('signIn.email')} value={email} onChangeText={setEmail} inputMode="email" autoComplete="email" autoCapitalize="none" />
+      <Field label={t('signIn.password')} value={password} onChangeText={setPassword} secureTextEntry autoComplete="current-password" autoCapitalize="none" onSubmitEditing={submit} />
+      {attempt.error ? <Notice tone="danger" text={describeError(t, attempt.error)} /> : null}
+      <Button kind="main" label={t('signIn.submit')} disabled={attempt.busy} onPress={submit} />
+      <Text size="label" tone="faint">{t('signIn.onRequest')}</Text>
+      <LanguageChoice />
+    </Page>
+  );
+}
