@@ -17,27 +17,49 @@ export function Field({ label, unit, hint, error, onFocus, onBlur, ...input }: F
   const [focused, setFocused] = useState(false);
   return (
     <View style={layout.tight}>
-      <Text size="label" tone="faint">{unit ? `${label} · ${unit}` : label}</Text>
+      <Text size="label" tone="faint">
+        {unit ? `${label} · ${unit}` : label}
+      </Text>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         autoCorrect={false}
         placeholderTextColor={useColors().faint}
         {...input}
-        onFocus={(event) => { setFocused(true); onFocus?.(event); }}
-        onBlur={(event) => { setFocused(false); onBlur?.(event); }}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
         style={[styles.input, focused && styles.focused, error ? styles.refused : null]}
       />
-      {error ? <Text size="label" tone="danger" role="alert">{error}</Text> : null}
-      {hint && !error ? <Text size="label" tone="faint">{hint}</Text> : null}
+      {error ? (
+        <Text size="label" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text size="label" tone="faint">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const useStyles = themed((colors) => ({
   input: {
-    minHeight: TARGET, paddingHorizontal: SPACE.m, borderWidth: 1, borderRadius: CORNER, borderColor: colors.outline,
-    color: colors.ink, fontFamily: FONT.regular, fontSize: 17,
+    minHeight: TARGET,
+    paddingHorizontal: SPACE.m,
+    borderWidth: 1,
+    borderRadius: CORNER,
+    borderColor: colors.outline,
+    color: colors.ink,
+    fontFamily: FONT.regular,
+    fontSize: 17,
   },
   focused: { borderColor: colors.ink },
   refused: { borderColor: colors.danger },

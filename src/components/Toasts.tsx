@@ -9,7 +9,14 @@ export function Toasts() {
   useEffect(() => onToast(setShown), []);
   if (!shown) return null;
   return (
-    <Snackbar key={shown.text} visible duration={5000} action={shown.action} onDismiss={() => setShown(undefined)} wrapperStyle={ABOVE_THE_TOTAL}>
+    <Snackbar
+      key={shown.text}
+      visible
+      duration={5000}
+      action={shown.action}
+      onDismiss={() => setShown(undefined)}
+      wrapperStyle={ABOVE_THE_TOTAL}
+    >
       {shown.text}
     </Snackbar>
   );

@@ -17,9 +17,17 @@ export function TabBar({ current, onChange }: { current: Tab; onChange(tab: Tab)
       {TABS.map((tab) => {
         const tone = tab === current ? 'stamp' : 'faint';
         return (
-          <Tap key={tab} role="tab" aria-selected={tab === current} onPress={() => onChange(tab)} style={styles.tab}>
+          <Tap
+            key={tab}
+            role="tab"
+            aria-selected={tab === current}
+            onPress={() => onChange(tab)}
+            style={styles.tab}
+          >
             <Icon name={tab} color={colors[tone]} />
-            <Text size="tab" tone={tone} maxFontSizeMultiplier={1.2}>{t(`tab.${tab}`)}</Text>
+            <Text size="tab" tone={tone} maxFontSizeMultiplier={1.2}>
+              {t(`tab.${tab}`)}
+            </Text>
           </Tap>
         );
       })}
@@ -29,5 +37,12 @@ export function TabBar({ current, onChange }: { current: Tab; onChange(tab: Tab)
 
 const useStyles = themed((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule },
-  tab: { flexGrow: 1, minHeight: 52, paddingHorizontal: SPACE.xs, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    minHeight: 52,
+    paddingHorizontal: SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 }));

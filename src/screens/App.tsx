@@ -46,7 +46,11 @@ export function App() {
         <StatusBar />
         <SafeAreaView style={[layout.fill, { backgroundColor: useColors().paper }]}>
           <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-            {running && 'store' in running && <Provider store={running.store}><CurrentScreen /></Provider>}
+            {running && 'store' in running && (
+              <Provider store={running.store}>
+                <CurrentScreen />
+              </Provider>
+            )}
             {running && 'error' in running && (
               <Page title={t('common.appName')}>
                 <Notice tone="danger" text={describeError(t, running.error)} />

@@ -15,19 +15,41 @@ interface Props<Option> {
 }
 
 /** One of a few options, all in view. They wrap, so that no language is cut off. */
-export function Choice<Option extends string>({ label, unlabelled, options, nameOf, value, onChange, error }: Props<Option>) {
+export function Choice<Option extends string>({
+  label,
+  unlabelled,
+  options,
+  nameOf,
+  value,
+  onChange,
+  error,
+}: Props<Option>) {
   const styles = useStyles();
   return (
     <View style={layout.tight}>
-      {!unlabelled && <Text size="label" tone="faint">{label}</Text>}
+      {!unlabelled && (
+        <Text size="label" tone="faint">
+          {label}
+        </Text>
+      )}
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => (
-          <Tap key={option} role="radio" aria-checked={option === value} onPress={() => onChange(option)} style={[styles.option, option === value && styles.chosen]}>
+          <Tap
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.option, option === value && styles.chosen]}
+          >
             <Text tone={option === value ? 'paper' : 'ink'}>{nameOf(option)}</Text>
           </Tap>
         ))}
       </View>
-      {error ? <Text size="label" tone="danger" role="alert">{error}</Text> : null}
+      {error ? (
+        <Text size="label" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -35,8 +57,14 @@ export function Choice<Option extends string>({ label, unlabelled, options, name
 const useStyles = themed((colors) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   option: {
-    flexGrow: 1, minHeight: TARGET, paddingHorizontal: SPACE.m, alignItems: 'center', justifyContent: 'center',
-    borderWidth: 1, borderRadius: CORNER, borderColor: colors.outline,
+    flexGrow: 1,
+    minHeight: TARGET,
+    paddingHorizontal: SPACE.m,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: CORNER,
+    borderColor: colors.outline,
   },
   chosen: { backgroundColor: colors.ink, borderColor: colors.ink },
 }));

@@ -17,7 +17,9 @@ export function Button({ label, kind = 'plain', ...rest }: Props) {
   const styles = useStyles();
   return (
     <Tap {...rest} style={[styles.button, styles[kind]]}>
-      <Text strong tone={TONES[kind]}>{label}</Text>
+      <Text strong tone={TONES[kind]}>
+        {label}
+      </Text>
     </Tap>
   );
 }
@@ -31,7 +33,13 @@ export function IconButton({ icon, label, onPress }: Pick<Props, 'label' | 'onPr
 }
 
 const useStyles = themed((colors) => ({
-  button: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER },
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER,
+  },
   main: { paddingHorizontal: SPACE.l, backgroundColor: colors.stamp },
   plain: { paddingHorizontal: SPACE.m, borderWidth: 1, borderColor: colors.outline },
   danger: { paddingHorizontal: SPACE.m, borderWidth: 1, borderColor: colors.danger },

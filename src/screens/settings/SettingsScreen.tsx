@@ -16,9 +16,16 @@ export function SettingsScreen() {
   return (
     <Page title={t('tab.settings')}>
       <LanguageChoice />
-      <Row title={t('settings.security')} detail={useAppSelector(selectUser)?.email} icon="next" onPress={() => open('security', {})} />
+      <Row
+        title={t('settings.security')}
+        detail={useAppSelector(selectUser)?.email}
+        icon="next"
+        onPress={() => open('security', {})}
+      />
       <SignOutButton />
-      <Text size="label" tone="faint">{t('settings.tariff', { day: tariff.effectiveFrom, asOf: tariff.asOf })}</Text>
+      <Text size="label" tone="faint">
+        {t('settings.tariff', { day: tariff.effectiveFrom, asOf: tariff.asOf })}
+      </Text>
     </Page>
   );
 }

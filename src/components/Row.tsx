@@ -21,7 +21,11 @@ export function Row({ title, detail, icon, children, ...tap }: Props) {
     <Box {...tap} style={[layout.row, useStyles().row]}>
       <View style={layout.fill}>
         <Text size="lead">{title}</Text>
-        {detail ? <Text size="label" tone="faint">{detail}</Text> : null}
+        {detail ? (
+          <Text size="label" tone="faint">
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {children}
       {icon && <Icon name={icon} color={color} />}
@@ -30,5 +34,11 @@ export function Row({ title, detail, icon, children, ...tap }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  row: { minHeight: TARGET, paddingVertical: SPACE.s, borderBottomWidth: 1, borderColor: colors.rule, backgroundColor: colors.paper },
+  row: {
+    minHeight: TARGET,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.paper,
+  },
 }));

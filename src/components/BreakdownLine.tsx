@@ -18,17 +18,34 @@ export function BreakdownLine({ line, children }: { line: Line; children?: React
   const note = line.amount === null ? lineWorking(t, line) : lineNote(t, line);
   return (
     <View style={[styles.line, strong && styles.subtotal]}>
-      <Tap testID={`line-${line.key}`} aria-expanded={open} onPress={() => setOpen(!open)} style={[layout.row, styles.figures]}>
+      <Tap
+        testID={`line-${line.key}`}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={[layout.row, styles.figures]}
+      >
         <View style={layout.fill}>
-          <Text strong={strong} tone={line.key === 'totalTax' ? 'faint' : 'ink'}>{lineLabel(t, line)}</Text>
-          {note ? <Text size="label" tone="faint">{note}</Text> : null}
+          <Text strong={strong} tone={line.key === 'totalTax' ? 'faint' : 'ink'}>
+            {lineLabel(t, line)}
+          </Text>
+          {note ? (
+            <Text size="label" tone="faint">
+              {note}
+            </Text>
+          ) : null}
         </View>
-        <Text strong={strong} tone={line.key === 'totalTax' ? 'faint' : 'ink'}>{line.amount === null ? '—' : formatMoney(line.amount)}</Text>
+        <Text strong={strong} tone={line.key === 'totalTax' ? 'faint' : 'ink'}>
+          {line.amount === null ? '—' : formatMoney(line.amount)}
+        </Text>
       </Tap>
       {open && line.working && (
         <View style={[layout.tight, styles.working]}>
-          <Text size="label" tone="faint">{lineWorking(t, line)}</Text>
-          {line.items?.map(({ name, amount }, at) => <Text key={at} size="label">{`${name}  ${formatMoney(amount)}`}</Text>)}
+          <Text size="label" tone="faint">
+            {lineWorking(t, line)}
+          </Text>
+          {line.items?.map(({ name, amount }, at) => (
+            <Text key={at} size="label">{`${name}  ${formatMoney(amount)}`}</Text>
+          ))}
           {children}
         </View>
       )}

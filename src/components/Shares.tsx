@@ -13,10 +13,14 @@ export function Shares({ shares }: { shares: Share[] }) {
   return (
     <View style={layout.tight}>
       <View style={{ flexDirection: 'row', height: 10, gap: 2 }}>
-        {shares.map(({ part, pct }) => <View key={part} style={{ flex: Number(pct), backgroundColor: colors[TONES[part]] }} />)}
+        {shares.map(({ part, pct }) => (
+          <View key={part} style={{ flex: Number(pct), backgroundColor: colors[TONES[part]] }} />
+        ))}
       </View>
       <View style={layout.wrap}>
-        {shares.map(({ part, pct }) => <Text key={part} size="label" tone={TONES[part]}>{`■ ${t(`share.${part}`)} ${pct}%`}</Text>)}
+        {shares.map(({ part, pct }) => (
+          <Text key={part} size="label" tone={TONES[part]}>{`■ ${t(`share.${part}`)} ${pct}%`}</Text>
+        ))}
       </View>
     </View>
   );

@@ -9,7 +9,9 @@ import { CalculateScreen } from './calculate/CalculateScreen';
 import { NavigationContext, type Navigation } from './navigation';
 import { SettingsScreen } from './settings/SettingsScreen';
 
-const HistoryScreen = lazy(async () => ({ default: (await import('./history/HistoryScreen')).HistoryScreen }));
+const HistoryScreen = lazy(async () => ({
+  default: (await import('./history/HistoryScreen')).HistoryScreen,
+}));
 const PageStack = lazy(() => import('./PageStack'));
 
 /** Calculate stays mounted beneath everything else, so that coming back to it costs nothing. */
@@ -25,11 +27,15 @@ export function Tabs() {
     <NavigationContext value={navigation}>
       <View style={page ? layout.gone : layout.fill}>
         <View style={layout.fill}>
-          <View style={tab === 'calculate' ? layout.fill : layout.gone}><CalculateScreen /></View>
+          <View style={tab === 'calculate' ? layout.fill : layout.gone}>
+            <CalculateScreen />
+          </View>
           <Suspense>{tab === 'history' && <HistoryScreen />}</Suspense>
           {tab === 'settings' && <SettingsScreen />}
           {(tab === 'watchlists' || tab === 'notifications') && (
-            <Page title={t(`tab.${tab}`)}><Text tone="faint">{t('tab.notYet')}</Text></Page>
+            <Page title={t(`tab.${tab}`)}>
+              <Text tone="faint">{t('tab.notYet')}</Text>
+            </Page>
           )}
         </View>
         <TabBar current={tab} onChange={setTab} />

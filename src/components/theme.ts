@@ -1,15 +1,35 @@
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 
 const LIGHT = {
-  paper: '#FFFFFF', tint: '#F3F3F1', ink: '#16181B', faint: '#5A5E64', outline: '#85898F', rule: '#DBDCDC',
-  stamp: '#C4300F', caution: '#7A4E00', cautionGround: '#FFF4DA', danger: '#B3142B', good: '#17683A',
-  slab: '#16181B', onSlab: '#FFFFFF',
+  paper: '#FFFFFF',
+  tint: '#F3F3F1',
+  ink: '#16181B',
+  faint: '#5A5E64',
+  outline: '#85898F',
+  rule: '#DBDCDC',
+  stamp: '#C4300F',
+  caution: '#7A4E00',
+  cautionGround: '#FFF4DA',
+  danger: '#B3142B',
+  good: '#17683A',
+  slab: '#16181B',
+  onSlab: '#FFFFFF',
 };
 export type Colors = typeof LIGHT;
 const DARK: Colors = {
-  paper: '#121315', tint: '#1E2023', ink: '#F2F2EF', faint: '#A9ADB3', outline: '#767A81', rule: '#34373B',
-  stamp: '#FF8A66', caution: '#F4C667', cautionGround: '#2F2611', danger: '#FF9AA2', good: '#7ED6A0',
-  slab: '#2A2D31', onSlab: '#FFFFFF',
+  paper: '#121315',
+  tint: '#1E2023',
+  ink: '#F2F2EF',
+  faint: '#A9ADB3',
+  outline: '#767A81',
+  rule: '#34373B',
+  stamp: '#FF8A66',
+  caution: '#F4C667',
+  cautionGround: '#2F2611',
+  danger: '#FF9AA2',
+  good: '#7ED6A0',
+  slab: '#2A2D31',
+  onSlab: '#FFFFFF',
 };
 
 const face = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);

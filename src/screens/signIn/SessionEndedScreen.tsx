@@ -11,8 +11,14 @@ export function SessionEndedScreen() {
   const dispatch = useAppDispatch();
   return (
     <Page title={t('common.appName')}>
-      <Text size="lead" role="alert">{t('sessionEnded.message')}</Text>
-      <Button kind="main" label={t('sessionEnded.signInAgain')} onPress={() => void dispatch(leave()).catch(toastError)} />
+      <Text size="lead" role="alert">
+        {t('sessionEnded.message')}
+      </Text>
+      <Button
+        kind="main"
+        label={t('sessionEnded.signInAgain')}
+        onPress={() => void dispatch(leave()).catch(toastError)}
+      />
     </Page>
   );
 }

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useColors } from '../components/theme';
@@ -10,11 +15,20 @@ import { SecurityScreen } from './security/SecurityScreen';
 const Stack = createStackNavigator<Pages & { tabs: undefined }>();
 
 /** Mounted only while a page is open, so that start-up does not pay for the navigator. Its first route stands for the tabs. */
-export default function PageStack({ first, onClose }: { first: { name: keyof Pages; params: object }; onClose(): void }) {
+export default function PageStack({
+  first,
+  onClose,
+}: {
+  first: { name: keyof Pages; params: object };
+  onClose(): void;
+}) {
   const container = useNavigationContainerRef();
   const background = useColors().paper;
   const navigation = useMemo<Navigation>(
-    () => ({ open: (name, params) => container.dispatch(StackActions.push(name, params)), back: () => container.goBack() }),
+    () => ({
+      open: (name, params) => container.dispatch(StackActions.push(name, params)),
+      back: () => container.goBack(),
+    }),
     [container],
   );
   return (

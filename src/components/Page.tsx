@@ -21,12 +21,16 @@ export function Page({ title, onBack, fixed, children }: Props) {
     <View style={styles.page}>
       <View style={[layout.row, styles.header]}>
         {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-        <Text role="heading" size="title" strong style={layout.fill}>{title}</Text>
+        <Text role="heading" size="title" strong style={layout.fill}>
+          {title}
+        </Text>
       </View>
       {fixed ? (
         <View style={[layout.fill, styles.content]}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
       )}
     </View>
   );

@@ -13,7 +13,12 @@ export function LanguageChoice() {
   const t = useT();
   const dispatch = useAppDispatch();
   return (
-    <Choice label={t('settings.language')} options={LANGUAGES} nameOf={(language) => NAMES[language]} value={currentLanguage()}
-      onChange={(language) => void dispatch(chooseLanguage(language)).catch(toastError)} />
+    <Choice
+      label={t('settings.language')}
+      options={LANGUAGES}
+      nameOf={(language) => NAMES[language]}
+      value={currentLanguage()}
+      onChange={(language) => void dispatch(chooseLanguage(language)).catch(toastError)}
+    />
   );
 }

@@ -13,6 +13,8 @@ export function onToast(host: (toast: Toast) => void): () => void {
   return () => hosts.delete(host);
 }
 
-export const toast = (text: string, action?: Toast['action']): void => hosts.forEach((show) => show({ text, action }));
+export const toast = (text: string, action?: Toast['action']): void =>
+  hosts.forEach((show) => show({ text, action }));
 
-export const toastError = (error: unknown): void => toast(describeError(translator(currentLanguage()), error));
+export const toastError = (error: unknown): void =>
+  toast(describeError(translator(currentLanguage()), error));

@@ -9,7 +9,10 @@ const sizes = StyleSheet.create({
   title: { fontSize: 22, lineHeight: 28 },
   total: { fontSize: 28, lineHeight: 34 },
 });
-const faces = StyleSheet.create({ regular: { fontFamily: FONT.regular }, strong: { fontFamily: FONT.strong } });
+const faces = StyleSheet.create({
+  regular: { fontFamily: FONT.regular },
+  strong: { fontFamily: FONT.strong },
+});
 
 interface Props extends TextProps {
   size?: keyof typeof sizes;
@@ -19,5 +22,7 @@ interface Props extends TextProps {
 
 export function Text({ size = 'body', tone = 'ink', strong, style, ...rest }: Props) {
   const color = useColors()[tone];
-  return <NativeText {...rest} style={[sizes[size], strong ? faces.strong : faces.regular, { color }, style]} />;
+  return (
+    <NativeText {...rest} style={[sizes[size], strong ? faces.strong : faces.regular, { color }, style]} />
+  );
 }

@@ -27,11 +27,28 @@ export function SignInScreen() {
     <Page title={t('common.appName')}>
       <Text size="lead">{t('signIn.tagline')}</Text>
       {notice && <Notice text={t(`signIn.${notice}`)} />}
-      <Field label={t('signIn.email')} value={email} onChangeText={setEmail} inputMode="email" autoComplete="email" autoCapitalize="none" />
-      <Field label={t('signIn.password')} value={password} onChangeText={setPassword} secureTextEntry autoComplete="current-password" autoCapitalize="none" onSubmitEditing={submit} />
+      <Field
+        label={t('signIn.email')}
+        value={email}
+        onChangeText={setEmail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+      />
+      <Field
+        label={t('signIn.password')}
+        value={password}
+        onChangeText={setPassword}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        onSubmitEditing={submit}
+      />
       {attempt.error ? <Notice tone="danger" text={describeError(t, attempt.error)} /> : null}
       <Button kind="main" label={t('signIn.submit')} disabled={attempt.busy} onPress={submit} />
-      <Text size="label" tone="faint">{t('signIn.onRequest')}</Text>
+      <Text size="label" tone="faint">
+        {t('signIn.onRequest')}
+      </Text>
       <LanguageChoice />
     </Page>
   );
