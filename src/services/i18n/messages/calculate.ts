@@ -8,7 +8,6 @@ export const calculate = {
   'share.dealer': ['Costs and margin', 'Kos dan margin', '费用与利润'],
   'share.road': ['OTR', 'OTR', '上路费用'],
   'calculate.clear': ['Clear', 'Kosongkan', '清空'],
-  'calculate.cleared': ['Cleared for the next lot', 'Dikosongkan untuk lot seterusnya', '已清空，可计算下一辆'],
   'calculate.hideCosts': ['Hide costs', 'Sembunyikan kos', '隐藏成本'],
   'calculate.showCosts': ['Show costs', 'Tunjukkan kos', '显示成本'],
   'calculate.needsMargin': ['No selling price has been set yet.', 'Harga jualan belum ditetapkan.', '尚未设定售价。'],

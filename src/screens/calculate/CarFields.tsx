@@ -1,0 +1,104 @@
+import { View } from 'react-native';
+import { BODIES, CURRENCY_OF, FUELS, type Market } from '../../api/vocabulary';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useT } from '../../services/i18n/useT';
+import { searchVehicles } from '../../services/pricing/catalogue';
+import { Decimal, toAmount } from '../../services/pricing/decimal';
+import { CURRENCY_SIGN, groupDigits, writeMoney } from '../../services/text/format';
+import { FormChoice, FormField, FormToggle, Pair } from './controls';
+import { useForm, useFormDispatch, usePriced } from './formStore';
+import { RateField, TodaysRate } from './RateField';
+
+const SUGGESTIONS = 5;
+
+/** The fields that every car needs, the two that matter most first. */
+export function CarFields() {
+  const t = useT();
+  const { market, fuel, body } = usePriced(({ quote: { basis, warnings } }) => ({
+    market: basis.market,
+    fuel: basis.fuel,
+    body: warnings.some(({ code }) => code === 'body_assumed') ? undefined : basis.body,
+  }));
+  const sign = CURRENCY_SIGN[CURRENCY_OF[market]];
+  return (
+    <>
+      <Pair>
+        <FormField name="model" inputMode="text" placeholder={t('calculate.modelHint')} />
+        <FormField name="price" unit={sign} />
+      </Pair>
+      <Suggestions />
+      <PriceFix />
+      {market === 'UK' && <FormToggle name="vatQualifying" />}
+      <Pair>
+        <FormField name="make" inputMode="text" />
+        <FormField name="year" inputMode="text" />
+      </Pair>
+      <Pair>
+        <FormField key={String(fuel === 'electric')} name={fuel === 'electric' ? 'motorKw' : 'engineCc'} />
+        <RateField market={market} />
+      </Pair>
+      <TodaysRate />
+      <Pair>
+        <BandField name="freight" unit={sign} />
+        <BandField name="insurance" unit={sign} />
+      </Pair>
+      <FormChoice name="body" options={BODIES} nameOf={(option) => t(`word.${option}`)} fallback={body} />
+      <FormChoice name="fuel" options={FUELS} nameOf={(option) => t(`word.${option}`)} fallback={fuel} />
+    </>
+  );
+}
+
+function Suggestions() {
+  const dispatch = useFormDispatch();
+  const model = useForm((form) => (form.picked ? '' : (form.typed.model ?? '')));
+  const vehicles = searchVehicles(model).slice(0, SUGGESTIONS);
+  if (vehicles.length === 0) return null;
+  return (
+    <View>
+      {vehicles.map((vehicle) => (
+        <Row
+          key={vehicle.model + vehicle.variant}
+          title={`${vehicle.make} ${vehicle.model} ${vehicle.variant}`}
+          detail={[vehicle.chassisCode, vehicle.engineCc && `${groupDigits(String(vehicle.engineCc))} cc`]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={() => dispatch({ type: 'vehiclePicked', vehicle })}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** One tap mends a price typed in the other currency, or in the thousands that auction screens count in. */
+function PriceFix() {
+  const t = useT();
+  const dispatch = useFormDispatch();
+  const { market, low } = usePriced(({ problems, inputs, quote }) => ({
+    market: problems.price?.operands.market as Market | undefined,
+    low: inputs.market === 'JP' && quote.warnings.some(({ code }) => code === 'low_price') && inputs.price,
+  }));
+  if (market)
+    return (
+      <Button
+        kind="link"
+        label={t('calculate.switchMarket', { market })}
+        onPress={() => dispatch({ type: 'priceMoved', market })}
+      />
+    );
+  if (!low) return null;
+  const amount = toAmount(new Decimal(low).times(1000));
+  return (
+    <Button
+      kind="link"
+      label={t('calculate.meant', { amount, currency: 'JPY' })}
+      onPress={() => dispatch({ type: 'typed', field: 'price', text: writeMoney(amount) })}
+    />
+  );
+}
+
+/** Follows the price's fee band until it is edited. */
+export function BandField({ name, unit }: { name: 'freight' | 'insurance' | 'dutyRatePct'; unit: string }) {
+  const fromBand = usePriced(({ quote }) => quote.basis[name]);
+  return <FormField name={name} unit={unit} prefill={fromBand && writeMoney(fromBand)} />;
+}

@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import { LIMITS } from '../../api/limits';
+import { CURRENCY_OF } from '../../api/vocabulary';
+import { Button, IconButton } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Text } from '../../components/Text';
+import { layout } from '../../components/theme';
+import { describeProblem } from '../../services/i18n/describe';
+import { useT } from '../../services/i18n/useT';
+import { CURRENCY_SIGN, writeMoney } from '../../services/text/format';
+import { isFilledIn, readCost, type CostList, type TypedCost } from '../../services/text/inputs';
+import { Problem } from '../../services/text/problem';
+import { useForm, useFormDispatch } from './formStore';
+
+function useCosts(list: CostList) {
+  const dispatch = useFormDispatch();
+  const costs = useForm((form) => form.typed[list]) ?? [];
+  return [costs, (edited: TypedCost[]) => dispatch({ type: 'costsEdited', list, costs: edited })] as const;
+}
+
+/** A list of named costs, each in ringgit or in the market's currency. */
+export function Costs({ list }: { list: CostList }) {
+  const t = useT();
+  const [costs, setCosts] = useCosts(list);
+  const foreign = useForm((form) => CURRENCY_OF[form.typed.market]);
+  return (
+    <>
+      <Text strong>{t(`input.${list}`)}</Text>
+      {costs.map((cost, at) => {
+        const edit = (change: Partial<TypedCost>) =>
+          setCosts(costs.map((one) => (one === cost ? { ...cost, ...change } : one)));
+        const reading = isFilledIn(cost) && readCost(cost);
+        const sign = CURRENCY_SIGN[cost.currency ?? 'MYR'];
+        return (
+          <View key={at} style={[layout.row, { alignItems: 'flex-end' }]}>
+            <View style={layout.fill}>
+              <Field
+                label={t('calculate.costName')}
+                value={cost.name}
+                onChangeText={(name) => edit({ name })}
+              />
+            </View>
+            <View style={layout.fill}>
+              <Field
+                label={t('calculate.costAmount')}
+                unit={sign}
+                inputMode="decimal"
+                value={cost.amount}
+                error={reading instanceof Problem ? describeProblem(t, reading) : undefined}
+                onChangeText={(amount) => edit({ amount })}
+              />
+            </View>
+            {list === 'otherCosts' && (
+              <Button label={sign} onPress={() => edit({ currency: cost.currency ? undefined : foreign })} />
+            )}
+            <IconButton
+              icon="close"
+              label={t('common.remove')}
+              onPress={() => setCosts(costs.filter((one) => one !== cost))}
+            />
+          </View>
+        );
+      })}
+      {costs.length < LIMITS.namedCosts && (
+        <Button
+          kind="link"
+          label={t('calculate.addCost')}
+          onPress={() => setCosts([...costs, { name: '', amount: '' }])}
+        />
+      )}
+    </>
+  );
+}
+
+/** Adds a usual cost in one tap. Its amount can then be edited like any other. */
+export function Preset({ list, name, amount }: { list: CostList; name: string; amount: string }) {
+  const t = useT();
+  const [costs, setCosts] = useCosts(list);
+  if (costs.some((cost) => cost.name === name)) return null;
+  return (
+    <Button
+      kind="link"
+      label={t('calculate.add', { name, amount })}
+      onPress={() => setCosts([...costs, { name, amount: writeMoney(amount) }])}
+    />
+  );
+}
