@@ -1,25 +1,32 @@
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { layout, TARGET } from './theme';
+import { CORNER, layout, TARGET, themed } from './theme';
 
-/** A switch whose whole row can be tapped. The row is the control; the switch only shows its state. */
+/** A switch whose whole row is the control. */
 export function Toggle({ label, on, onChange }: { label: string; on: boolean; onChange(on: boolean): void }) {
+  const styles = useStyles();
   return (
     <Tap
       role="switch"
       aria-label={label}
       aria-checked={on}
       onPress={() => onChange(!on)}
-      style={[layout.row, { minHeight: TARGET }]}
+      style={[layout.row, styles.row]}
     >
       <Text size="lead" style={layout.fill}>
         {label}
       </Text>
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
-        <Switch value={on} onValueChange={onChange} />
+      <View style={[styles.track, on && styles.on]}>
+        <View style={styles.thumb} />
       </View>
     </Tap>
   );
 }
+
+const useStyles = themed((colors) => ({
+  row: { minHeight: TARGET },
+  track: { width: 48, padding: 3, borderRadius: CORNER, backgroundColor: colors.outline },
+  on: { alignItems: 'flex-end', backgroundColor: colors.stamp },
+  thumb: { width: 20, height: 20, backgroundColor: colors.paper },
+}));

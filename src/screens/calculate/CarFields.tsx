@@ -9,6 +9,7 @@ import { CURRENCY_SIGN, groupDigits, writeMoney } from '../../services/text/form
 import { FormChoice, FormField, FormToggle, Pair } from './controls';
 import { useForm, useFormDispatch, usePriced } from './formStore';
 import { RateField, TodaysRate } from './RateField';
+import { Warnings } from './Warnings';
 
 const SUGGESTIONS = 5;
 
@@ -43,6 +44,7 @@ export function CarFields() {
         <BandField name="freight" unit={sign} />
         <BandField name="insurance" unit={sign} />
       </Pair>
+      <Warnings />
       <FormChoice name="body" options={BODIES} nameOf={(option) => t(`word.${option}`)} fallback={body} />
       <FormChoice name="fuel" options={FUELS} nameOf={(option) => t(`word.${option}`)} fallback={fuel} />
     </>
