@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import {
   LOAN_METHODS,
   OWNERS,
@@ -11,6 +12,7 @@ import {
 } from '../../api/vocabulary';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import type { PricedForm } from '../../services/form/priceForm';
 import { lineWorking } from '../../services/i18n/describe';
 import { useT } from '../../services/i18n/useT';
 import { DEFAULT_DOWN_PAYMENT, DEFAULT_LOAN_YEARS } from '../../services/pricing/loan';
@@ -99,9 +101,17 @@ export function OnTheRoad() {
   );
 }
 
+const roadTaxFactors = ({ inputs, quote: { basis }, context }: PricedForm) => [
+  ...[basis.engineCc, basis.motorKw, basis.body, basis.fuel],
+  ...[inputs.owner, inputs.roadTaxClass, context.tariff],
+];
+
 function EveryRegion() {
   const t = useT();
-  const { inputs, context } = usePriced((priced) => priced);
+  const { context, inputs } = usePriced(
+    (priced) => priced,
+    (before, now) => shallowEqual(roadTaxFactors(before), roadTaxFactors(now)),
+  );
   return roadTaxByRegion(inputs, context).map(({ region, line }) => (
     <Row key={region} title={t(`word.${region}`)} detail={lineWorking(t, line)}>
       <Text>{line.amount === null ? '—' : formatMoney(line.amount)}</Text>

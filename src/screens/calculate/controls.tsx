@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { InputName } from '../../api/quote/shapes';
 import { Choice } from '../../components/Choice';
@@ -10,6 +10,7 @@ import { useT } from '../../services/i18n/useT';
 import { writeSwitch } from '../../services/text/choices';
 import { writeField, type FieldName } from '../../services/text/inputs';
 import { useForm, useFormDispatch, usePriced, useProblem } from './formStore';
+import { useSettled } from './useSettled';
 
 /** "3,15" on the way to "3,150,000" is not yet a mistake. */
 const PAUSE_BEFORE_ERROR_MS = 700;
@@ -23,15 +24,9 @@ export function FormField({
   const t = useT();
   const dispatch = useFormDispatch();
   const error = useProblem(name);
-  const { typed, tidy } = usePriced(({ inputs }, form) => ({
-    typed: form.typed[name],
-    tidy: inputs[name] === undefined ? undefined : writeField(name, inputs[name]),
-  }));
-  const [settled, setSettled] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), PAUSE_BEFORE_ERROR_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const typed = useForm((form) => form.typed[name]);
+  const value = usePriced(({ inputs }) => inputs[name]);
+  const settled = useSettled(typed, PAUSE_BEFORE_ERROR_MS);
 
   const type = (text: string | undefined) => dispatch({ type: 'typed', field: name, text });
   return (
@@ -43,7 +38,9 @@ export function FormField({
       value={typed ?? prefill ?? ''}
       error={settled === typed ? error : undefined}
       onChangeText={type}
-      onBlur={() => typed !== undefined && type(tidy ?? (typed.trim() || undefined))}
+      onBlur={() =>
+        typed !== undefined && type(value === undefined ? typed.trim() || undefined : writeField(name, value))
+      }
     />
   );
 }

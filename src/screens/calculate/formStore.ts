@@ -29,9 +29,12 @@ export const useFormDispatch = createDispatchHook(FormContext) as () => Dispatch
 const price = weakMapMemoize(priceForm);
 
 /** Selects from the priced form. The car is priced once a change, however many pieces ask. */
-export function usePriced<Selected>(select: (priced: PricedForm, form: Form) => Selected): Selected {
+export function usePriced<Selected>(
+  select: (priced: PricedForm, form: Form) => Selected,
+  isSame: (before: Selected, now: Selected) => boolean = shallowEqual,
+): Selected {
   const reference = useAppSelector(selectReference);
-  return useForm((form) => select(price(form, reference), form), shallowEqual);
+  return useForm((form) => select(price(form, reference), form), isSame);
 }
 
 export function useProblem(name: InputName): string | undefined {
