@@ -1,12 +1,10 @@
 import { refreshBands } from './bands/slice';
-import { syncHistory } from './history/sync';
 import { refreshRates } from './rates/slice';
-import { refreshSession } from './session/refresh';
 import { selectIsActive } from './session/slice';
 import type { Operation } from './store';
 import { refreshTariffs } from './tariff/slice';
 
-const REFRESHES = [refreshRates, refreshBands, refreshTariffs, refreshSession, syncHistory];
+const REFRESHES = [refreshRates, refreshBands, refreshTariffs];
 
 /** Brings all that the device caches up to date. What fails keeps its cached copy and holds up nothing else. Gives the failures. */
 export const refreshAll = (): Operation<unknown[]> => async (dispatch, getState) => {

@@ -3,7 +3,6 @@ import type { Api } from '../api/Api';
 import { bandsSlice } from './bands/slice';
 import type { Device, Storage } from './device/Device';
 import { draftSlice } from './form/draft';
-import { historySlice } from './history/slice';
 import { ratesSlice } from './rates/slice';
 import { sessionSlice } from './session/slice';
 import { tariffsSlice } from './tariff/slice';
@@ -32,7 +31,6 @@ const reducer = combineReducers({
   tariffs: tariffsSlice.reducer,
   bands: bandsSlice.reducer,
   draft: draftSlice.reducer,
-  history: historySlice.reducer,
 });
 
 export const createStore = (services: Services, preloadedState: Partial<State>) =>

@@ -1,5 +1,5 @@
 import { configureStore, weakMapMemoize, type Dispatch } from '@reduxjs/toolkit';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import {
   createDispatchHook,
   createSelectorHook,
@@ -20,9 +20,6 @@ export const createFormStore = (preloadedState: Form) =>
 
 export const FormContext = createContext<ReactReduxContextValue | null>(null);
 
-/** Whether Save has been tried, after which empty fields say that they are needed. */
-export const InsistContext = createContext(false);
-
 export const useForm = createSelectorHook(FormContext).withTypes<Form>();
 export const useFormDispatch = createDispatchHook(FormContext) as () => Dispatch<FormEvent>;
 
@@ -39,9 +36,8 @@ export function usePriced<Selected>(
 
 export function useProblem(name: InputName): string | undefined {
   const t = useT();
-  const insist = use(InsistContext);
-  return usePriced(({ problems, obstacles }) => {
-    const problem = problems[name] ?? (insist ? obstacles[name] : undefined);
+  return usePriced(({ problems }) => {
+    const problem = problems[name];
     return problem && describeProblem(t, problem);
   });
 }

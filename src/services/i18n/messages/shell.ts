@@ -21,7 +21,6 @@ export const shell = {
 
   'settings.language': ['Language', 'Bahasa', '语言'],
   'settings.account': ['Account', 'Akaun', '账号'],
-  'settings.security': ['Profile & Security', 'Profil & Keselamatan', '个人资料与安全'],
   'settings.signOut': ['Sign out', 'Log keluar', '登出'],
   'settings.tariff': ['Tax tables in force from {{day, day}}, last checked {{asOf}}.', 'Jadual cukai berkuat kuasa mulai {{day, day}}, terakhir disemak {{asOf}}.', '税率表自 {{day, day}}起生效，最后核对于 {{asOf}}。'],
 } satisfies Catalogue;

@@ -1,1 +1,0 @@
-export const ResultScreen = (_props: { id: string }) => null;

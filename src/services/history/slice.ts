@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const historySlice = createSlice({ name: 'history', initialState: {}, reducers: {} });

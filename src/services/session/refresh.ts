@@ -1,3 +1,0 @@
-import type { Operation } from '../store';
-
-export const refreshSession = (): Operation => async () => {};
