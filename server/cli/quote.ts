@@ -1,6 +1,6 @@
 import { Option, type Command } from 'commander';
 import { LANGUAGES } from '../../src/api/vocabulary';
-import { lines } from '../../src/services/i18n/messages/lines';
+import { translator } from '../../src/services/i18n/translator';
 import { COLUMNS } from '../quote/columns';
 import type { QuoteOptions } from '../quote/run';
 
@@ -16,7 +16,7 @@ export function addQuoteCommand(program: Command): void {
   for (const column of COLUMNS) {
     command.option(
       `--${column.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)} <value>`,
-      lines[`input.${column}`][0],
+      translator('en')(`input.${column}`),
     );
   }
 }

@@ -10,7 +10,7 @@ export interface SessionState {
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: {} as SessionState,
+  initialState: (): SessionState => ({}),
   reducers: {
     accountChanged: (_, { payload }: PayloadAction<Account>) => ({ account: payload }),
   },
