@@ -15,7 +15,7 @@ const published = readFileSync(path.join(__dirname, 'publishedFigures.jsonl'), '
 
 test.each(published)('published $kind figure %#, from $source', ({ inputs, expected }) => {
   const outcome = quoteRow(
-    { price: '3150000', rate: '3.05', ...inputs },
+    { market: 'JP', price: '3150000', rate: '3.05', ...inputs },
     STARTER_BANDS,
     '2027-01-06',
     translator('en'),
@@ -31,7 +31,16 @@ test('a file gives a line a row, and a refused row fails the command', async () 
     file,
     '\ufeffMy cars\r\nPrice; Engine CC ;body;target total\r\n3,150,000;2494;MPV;\r\n;;;\r\n3.150;2494;mpv;\r\n;2494;mpv;273500\r\n',
   );
-  const { code, stdout } = await runCli(['quote', '--file', file, '--rate', '3.05', '--json']);
+  const { code, stdout } = await runCli([
+    'quote',
+    '--file',
+    file,
+    '--market',
+    'JP',
+    '--rate',
+    '3.05',
+    '--json',
+  ]);
   expect(
     stdout
       .trim()

@@ -18,7 +18,7 @@ export function quoteRow(cells: Cells, bands: readonly Band[], today: Day, t: Tr
   const refuse = (field: string, problem: Problem) => ({
     error: { field, message: describeProblem(t, problem) },
   });
-  const market = readMarket(cells.market ?? 'JP');
+  const market = cells.market ? readMarket(cells.market) : new Problem('required');
   if (market instanceof Problem) return refuse('market', market);
 
   const oneSum = (amount = '') => [{ name: '', amount }];

@@ -23,7 +23,9 @@ export async function runQuote({
   const bands = bandsFile
     ? await readBands(bandsFile)
     : STARTER_BANDS.map((band) => ({ ...band, sample: true }));
-  for (const { row, cells } of file ? await readTable(file, COLUMNS) : [{ row: 0, cells: {} }]) {
+  for (const { row, cells } of file
+    ? await readTable(file, COLUMNS)
+    : [{ row: 0, cells: { market: flags.market ?? 'JP' } }]) {
     const outcome = quoteRow({ ...flags, ...cells }, bands, today, t);
     if ('error' in outcome) process.exitCode = 1;
     console.log(json ? asJson(outcome) : (file ? `${file}:${row}\n` : '') + asText(outcome, t));
