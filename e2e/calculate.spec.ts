@@ -9,6 +9,8 @@ test('check 1: yen conversion, which survives a reload with no network', async (
   await expect(line(page, 'importDuty')).toContainText('RM 30,195.00');
   await expect(line(page, 'landedCost')).toContainText('RM 130,845.00');
   await expect(total(page)).toHaveText('RM 273,466.05');
+  await line(page, 'importDuty').click();
+  await expect(page.getByText('Customs value RM 100,650.00 × 30%')).toBeVisible();
   await page.getByRole('button', { name: 'Clear' }).click();
   await expect(field(page, 'Price')).toHaveValue('');
 });
